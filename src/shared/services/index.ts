@@ -1,0 +1,2 @@
+export { deviceServices } from './device-services';
+export type { Clock, Services, Storage } from './services';

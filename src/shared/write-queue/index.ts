@@ -1,0 +1,1 @@
+export { createWriteQueue, type WriteQueue } from './write-queue';
