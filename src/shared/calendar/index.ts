@@ -13,7 +13,7 @@ export {
   toDay,
 } from './day';
 export { type Duration, getTimeLeft, toDuration } from './duration';
-export { getLocalDay, getLocalNoon, getMillisecondsUntilMidnight } from './local-time';
+export { formatLocalTime, getLocalDay, getLocalNoon, getMillisecondsUntilMidnight } from './local-time';
 export {
   type DateInputError,
   MAX_DAY,

@@ -27,3 +27,8 @@ export function getMillisecondsUntilMidnight(instant: Date): number {
   const tomorrow = addDays(getLocalDay(instant), 1);
   return createLocalInstant(tomorrow, 0).getTime() - instant.getTime();
 }
+
+/** Returns the 24-hour `HH:mm` of `instant` in the device's time zone. */
+export function formatLocalTime(instant: Date): string {
+  return [instant.getHours(), instant.getMinutes()].map((value) => String(value).padStart(2, '0')).join(':');
+}
