@@ -12,7 +12,9 @@ export function normalizeName(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-export function validateName(text: string): 'empty' | 'tooLong' | null {
+export type NameError = 'empty' | 'tooLong';
+
+export function validateName(text: string): NameError | null {
   const length = countGraphemes(normalizeName(text));
   if (length === 0) return 'empty';
   return length > MAX_NAME_LENGTH ? 'tooLong' : null;

@@ -6,7 +6,7 @@ import type { WriteQueue } from '@/shared/write-queue';
 
 import { MAX_PROFILE_COUNT } from './limits';
 import type { LoadedProfiles } from './load-profiles';
-import { makeNameUnique, normalizeName, validateName } from './names';
+import { makeNameUnique, type NameError, normalizeName, validateName } from './names';
 import { createProfileEditor, type ProfileEditor } from './profile-editor';
 import { createProfilesStore, findRecord } from './profiles-store';
 
@@ -18,7 +18,7 @@ export type ProfileManager = {
   /** Returns the copy's id, or null at the profile limit. */
   duplicateProfile(profileId: string): string | null;
   /** Returns the validation error, or null on success. */
-  renameProfile(profileId: string, text: string): ReturnType<typeof validateName>;
+  renameProfile(profileId: string, text: string): NameError | null;
   deleteProfile(profileId: string): void;
   createEditor(profileId: string): ProfileEditor;
 };

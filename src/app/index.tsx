@@ -1,0 +1,1 @@
+export { ProfilesPage as default } from '@/pages/profiles';

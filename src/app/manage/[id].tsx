@@ -1,0 +1,1 @@
+export { ManageProfileSheet as default } from '@/pages/profiles';

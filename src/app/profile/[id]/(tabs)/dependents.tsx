@@ -1,0 +1,1 @@
+export { DependentsPage as default } from '@/pages/calculator';

@@ -1,0 +1,1 @@
+export { CalculatorLayout as default, STACK_SETTINGS as unstable_settings } from '@/pages/calculator';

@@ -1,0 +1,1 @@
+export { AddDependentSheet as default } from '@/pages/calculator';

@@ -1,0 +1,1 @@
+export { EditDependentSheet as default } from '@/pages/calculator';

@@ -1,0 +1,1 @@
+export { HomeCheckSheet as default } from '@/pages/calculator';

@@ -1,0 +1,1 @@
+export { ReferenceDateSheet as default } from '@/pages/calculator';

@@ -1,0 +1,1 @@
+export { SalePreviewSheet as default } from '@/pages/calculator';

@@ -1,0 +1,1 @@
+export { SpouseSheet as default } from '@/pages/calculator';

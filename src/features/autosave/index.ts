@@ -1,0 +1,2 @@
+export { AutosaveProvider, useFlushOnUnmount } from './autosave-provider';
+export { SaveErrorBanner } from './save-error-banner';

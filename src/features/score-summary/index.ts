@@ -1,0 +1,2 @@
+export { ReferenceDateBadge } from './reference-date-badge';
+export { TotalPoints } from './total-points';

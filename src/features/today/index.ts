@@ -1,0 +1,1 @@
+export { TodayProvider, useToday } from './today-provider';

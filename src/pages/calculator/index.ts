@@ -1,0 +1,11 @@
+export { AccountPage } from './account/account-page';
+export { AddDependentSheet } from './dependents/add-dependent-sheet';
+export { EditDependentSheet } from './dependents/dependent-sheet';
+export { DependentsPage } from './dependents/dependents-page';
+export { SpouseSheet } from './dependents/spouse-sheet';
+export { HomeCheckSheet } from './home-check/home-check-sheet';
+export { HomePage } from './home/home-page';
+export { SalePreviewSheet } from './home/sale-preview-sheet';
+export { STACK_SETTINGS, CalculatorLayout } from './layout/calculator-layout';
+export { TabsLayout } from './layout/tabs-layout';
+export { ReferenceDateSheet } from './reference-date-sheet';

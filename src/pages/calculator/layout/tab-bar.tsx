@@ -1,0 +1,83 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMessages } from '@/shared/i18n';
+import {
+  BAR_MAX_FONT_SCALE,
+  CENTERED_COLUMN,
+  createThemedStyles,
+  Divider,
+  SPACE,
+  Text,
+  Touchable,
+} from '@/shared/ui';
+
+import { useCalculation } from '../calculator-context';
+
+export const TAB_NAMES = ['home', 'dependents', 'account'] as const;
+
+type TabProps = {
+  name: (typeof TAB_NAMES)[number];
+  points: number;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+};
+
+function Tab({ name, points, isSelected, navigation }: TabProps): ReactNode {
+  const { calculator, formats } = useMessages();
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      testID={`tab-${name}`}
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Text variant={isSelected ? 'label' : 'body'} color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {calculator.tabs[name]}
+      </Text>
+      <Text variant="hintStrong" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {formats.formatPoints(points)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { score } = useCalculation();
+  const styles = useStyles();
+  const selectedName = state.routes[state.index]?.name;
+  return (
+    <View>
+      <View role="tablist" style={styles.tabs}>
+        {TAB_NAMES.map((name) => (
+          <Tab
+            key={name}
+            name={name}
+            points={score[name].points}
+            isSelected={name === selectedName}
+            navigation={navigation}
+          />
+        ))}
+      </View>
+      <Divider />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tabs: { ...CENTERED_COLUMN, flexDirection: 'row', paddingHorizontal: SPACE.sm },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '28%',
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+  selectedTab: { borderBottomColor: colors.accent },
+}));

@@ -1,0 +1,1 @@
+export { MenuSheet } from './menu-sheet';

@@ -1,0 +1,2 @@
+export { ManageProfileSheet } from './manage-profile-sheet';
+export { ProfilesPage } from './profiles-page';

@@ -1,0 +1,2 @@
+export { AppRoot } from './app-root';
+export { STACK_SETTINGS, RootLayout } from './root-layout';
