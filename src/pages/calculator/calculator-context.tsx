@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { createContext, type ReactNode, useMemo } from 'react';
+import { createContext, type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { type ProfileEditor, useProfileManager } from '@/features/profiles';
 import { scoreProfile, type ScoreResult } from '@/features/score';
@@ -33,6 +33,7 @@ type CalculatorActions = ProfileEditor & {
 };
 
 const CalculationContext = createContext<Calculation | null>(null);
+const DeferredCalculationContext = createContext<Calculation | null>(null);
 const ActionsContext = createContext<CalculatorActions | null>(null);
 
 function createActions(editor: ProfileEditor, profileId: string): CalculatorActions {
@@ -68,15 +69,23 @@ export function CalculatorProvider({
     referenceDate,
     questionDate: referenceDate === today ? null : referenceDate,
   };
+  const deferredCalculation = useDeferredValue(calculation);
   return (
     <ActionsContext value={actions}>
-      <CalculationContext value={calculation}>{children}</CalculationContext>
+      <CalculationContext value={calculation}>
+        <DeferredCalculationContext value={deferredCalculation}>{children}</DeferredCalculationContext>
+      </CalculationContext>
     </ActionsContext>
   );
 }
 
 export function useCalculation(): Calculation {
   return useRequiredContext(CalculationContext);
+}
+
+/** For read-only explanations, which render right after the edited field and the points have painted. */
+export function useDeferredCalculation(): Calculation {
+  return useRequiredContext(DeferredCalculationContext);
 }
 
 export function useCalculatorActions(): CalculatorActions {

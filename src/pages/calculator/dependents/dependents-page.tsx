@@ -5,14 +5,14 @@ import { DEPENDENTS_TABLE } from '@/features/score';
 import { useMessages } from '@/shared/i18n';
 import { Button, Card, CardList, Column, Fact, Note, SPACE, Text } from '@/shared/ui';
 
-import { useCalculation, useCalculatorActions } from '../calculator-context';
+import { useDeferredCalculation, useCalculatorActions } from '../calculator-context';
 import { NextPointCard } from '../summary/next-point-card';
 import { OfficialBand, PointsCard } from '../summary/points-card';
 import { DependentCard, PersonCard } from './person-card';
 
 function ListHeader(): ReactNode {
   const { calculator, dependents } = useMessages();
-  const { points, count, band, spouse, rows } = useCalculation().score.dependents;
+  const { points, count, band, spouse, rows } = useDeferredCalculation().score.dependents;
   const { openRoute } = useCalculatorActions();
   return (
     <Column gap="md" style={rows.length > 0 && styles.headerAboveRows}>
@@ -57,7 +57,7 @@ function ListHeader(): ReactNode {
 
 function ListFooter(): ReactNode {
   const { dependents } = useMessages();
-  const { nextPoint } = useCalculation().score.dependents;
+  const { nextPoint } = useDeferredCalculation().score.dependents;
   return (
     <Column gap="lg" style={styles.footer}>
       <Note kind="info" text={dependents.neverCounted} />
@@ -67,7 +67,7 @@ function ListFooter(): ReactNode {
 }
 
 export function DependentsPage(): ReactNode {
-  const { rows } = useCalculation().score.dependents;
+  const { rows } = useDeferredCalculation().score.dependents;
   return (
     <CardList
       data={rows}

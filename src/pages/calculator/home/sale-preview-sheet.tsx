@@ -18,7 +18,12 @@ function SaleResult({ saleDate }: { saleDate: Day }): ReactNode {
     return <Note kind="warning" text={salePreview.dateNeeded} />;
   return (
     <>
-      <HomePointsCard home={home} title={salePreview.describeResult(on)} testID="preview-points" />
+      <HomePointsCard
+        points={home.points}
+        home={home}
+        title={salePreview.describeResult(on)}
+        testID="preview-points"
+      />
       {home.maximumOn !== null && (
         <Note
           kind="info"

@@ -5,7 +5,7 @@ import { getTimeLeft } from '@/shared/calendar';
 import { useMessages } from '@/shared/i18n';
 import { Card, Heading, Icon, Row, Text } from '@/shared/ui';
 
-import { useCalculation } from '../calculator-context';
+import { useDeferredCalculation } from '../calculator-context';
 
 export function NextPointCard({
   nextPoint,
@@ -15,7 +15,7 @@ export function NextPointCard({
   footnote?: string | null;
 }): ReactNode {
   const messages = useMessages().calculator.nextPoint;
-  const { referenceDate, questionDate } = useCalculation();
+  const { referenceDate, questionDate } = useDeferredCalculation();
   const describeTimeLeft =
     questionDate === null ? messages.describeTimeLeft : messages.describeTimeAfterReference;
   return (

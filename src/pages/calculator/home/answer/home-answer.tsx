@@ -4,17 +4,23 @@ import { HOME_TABLE } from '@/features/score';
 import { useMessages } from '@/shared/i18n';
 import { Card, Heading, Text } from '@/shared/ui';
 
-import { useCalculation } from '../../calculator-context';
+import { useCalculation, useDeferredCalculation } from '../../calculator-context';
 import { NextPointCard } from '../../summary/next-point-card';
 import { HomePointsCard } from './home-points-card';
 import { ReasonCard } from './reason-card';
 
 export function HomeAnswer(): ReactNode {
   const { calculator, homeAnswer } = useMessages();
-  const { home } = useCalculation().score;
+  const { homelessPoints } = useCalculation().score;
+  const { home } = useDeferredCalculation().score;
   return (
     <>
-      <HomePointsCard home={home} title={calculator.parts.home} testID="home-points" />
+      <HomePointsCard
+        points={homelessPoints}
+        home={home}
+        title={calculator.parts.home}
+        testID="home-points"
+      />
       {home.disputedPoints !== null && (
         <Card gap="xs">
           <Heading color="warning">{homeAnswer.disputedTitle}</Heading>

@@ -32,17 +32,18 @@ function HomeDetails({ home }: { home: HomeScore }): ReactNode {
   }
 }
 
-type HomePointsCardProps = { home: HomeScore; title: string; testID: string };
+/** `points` is separate so that it can update ahead of a deferred `home`. */
+type HomePointsCardProps = { points: number; home: HomeScore; title: string; testID: string };
 
-export function HomePointsCard({ home, title, testID }: HomePointsCardProps): ReactNode {
+export function HomePointsCard({ points, home, title, testID }: HomePointsCardProps): ReactNode {
   const neededDates = listNeededDates(home, useMessages());
   const isDateNeeded = neededDates.length > 0;
   const zeroTone: CardTone = isDateNeeded ? 'incomplete' : 'plain';
-  const reachedBandCount = HOME_TABLE.bands.filter(({ points }) => points <= home.points).length;
+  const reachedBandCount = HOME_TABLE.bands.filter((band) => band.points <= home.points).length;
   return (
     <PointsCard
       title={title}
-      points={home.points}
+      points={points}
       maxPoints={HOME_TABLE.maxPoints}
       tone={home.status === 'counting' ? 'hero' : zeroTone}
       testID={testID}

@@ -4,7 +4,7 @@ import type { HomeScore, StartDecision } from '@/features/score';
 import { useMessages } from '@/shared/i18n';
 import { Card, Column, Divider, Heading, Note, Text } from '@/shared/ui';
 
-import { useCalculation } from '../../calculator-context';
+import { useDeferredCalculation } from '../../calculator-context';
 import { CandidateItem } from './candidate-item';
 import { Timeline } from './timeline';
 
@@ -17,7 +17,7 @@ const ASSUMED_PREMISES: HomeScore['premises'] = [
 
 export function ReasonCard({ home }: { home: HomeScore & StartDecision }): ReactNode {
   const { homeAnswer } = useMessages();
-  const { profile, referenceDate } = useCalculation();
+  const { profile, referenceDate } = useDeferredCalculation();
   const { start, candidates, premises } = home;
   const isLeapDayBirth = profile.birthDate?.endsWith('-02-29') === true;
   return (
