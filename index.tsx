@@ -4,14 +4,15 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AppRoot } from '@/pages/root';
+import { AppRoot, startApp } from '@/pages/root';
 import { deviceServices } from '@/shared/services';
 
+const startup = startApp(deviceServices);
 const routes = require.context('./src/app');
 
 function App(): ReactNode {
   return (
-    <AppRoot services={deviceServices}>
+    <AppRoot startup={startup}>
       <ExpoRoot context={routes} />
     </AppRoot>
   );

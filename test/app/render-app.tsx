@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { AppRoot } from '@/pages/root';
+import { AppRoot, startApp } from '@/pages/root';
 
 import { createRecord, createStorageEntries } from '../support/households';
 import { createTestServices } from '../support/test-services';
@@ -16,7 +16,8 @@ export function flushPromises() {
 }
 
 export async function renderApp(services = createTestServices(), initialUrl = '/') {
-  const wrapper = ({ children }) => <AppRoot services={services}>{children}</AppRoot>;
+  const startup = startApp(services);
+  const wrapper = ({ children }) => <AppRoot startup={startup}>{children}</AppRoot>;
   const { getPathname } = renderRouter('./src/app', { wrapper, initialUrl });
   await flushPromises();
   return { ...services, getPathname };

@@ -3,4 +3,11 @@ export { loadProfiles } from './load-profiles';
 export type { NameError } from './names';
 export type { DependentChanges, ProfileEditor } from './profile-editor';
 export { createProfileManager, type ProfileManager } from './profile-manager';
-export { ProfilesContext, useProfileManager, useProfileRecord, useProfiles } from './profiles-context';
+export { findRecord } from './profiles-store';
+export {
+  useHasProfile,
+  ProfilesContext,
+  useProfileManager,
+  useProfileRecord,
+  useProfiles,
+} from './profiles-context';

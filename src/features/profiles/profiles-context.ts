@@ -21,3 +21,7 @@ export function useProfiles(): LoadedProfiles {
 export function useProfileRecord(profileId: string): ProfileRecord | undefined {
   return useStore(useProfileManager().state, (state) => findRecord(state, profileId));
 }
+
+export function useHasProfile(profileId: string): boolean {
+  return useStore(useProfileManager().state, (state) => findRecord(state, profileId) !== undefined);
+}

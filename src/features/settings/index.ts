@@ -1,2 +1,3 @@
-export { SettingsContext, useDeviceLanguage, useLanguage, useSettings } from './settings-context';
+export { useDeviceLanguage } from './device-language';
+export { SettingsContext, useLanguage, useSettings } from './settings-context';
 export { createSettingsStore, loadSettings, type SettingsStore } from './settings-store';

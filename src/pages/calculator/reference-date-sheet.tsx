@@ -9,10 +9,11 @@ import { useCalculation, useCalculatorActions } from './calculator-context';
 
 export function ReferenceDateSheet(): ReactNode {
   const { common, calculator } = useMessages();
-  const { profile, referenceDate } = useCalculation();
+  const storedReferenceDate = useCalculation((state) => state.profile.referenceDate);
+  const referenceDate = useCalculation((state) => state.referenceDate);
   const { updateProfile } = useCalculatorActions();
   const today = useToday();
-  const [previousReferenceDate] = useState(profile.referenceDate);
+  const [previousReferenceDate] = useState(storedReferenceDate);
   const [typedDay, setTypedDay] = useState<Day | null>(referenceDate);
   const hasResetRef = useRef(false);
 

@@ -1,2 +1,3 @@
 export { AppRoot } from './app-root';
 export { STACK_SETTINGS, RootLayout } from './root-layout';
+export { startApp } from './start-app';

@@ -12,5 +12,5 @@ export const deviceServices: Services = {
     keys: () => AsyncStorage.getAllKeys(),
   },
   clock: { getCurrentTime: () => new Date() },
-  createId: randomUUID,
+  createId: () => randomUUID(),
 };

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useDeferredValue, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldLabel, type FieldLabelProps } from './field-label';
@@ -28,7 +28,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const message = getMessage(isFocused);
+  const message = useDeferredValue(getMessage(isFocused));
   const isInvalid = message?.kind === 'error';
 
   function handleBlur(): void {

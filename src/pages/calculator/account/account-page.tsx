@@ -14,7 +14,7 @@ const BONUS_START_DAY = MAX_SPOUSE_BONUS.changes[0].from;
 
 export function AccountPage(): ReactNode {
   const { account } = useMessages();
-  const { profile, score, referenceDate } = useCalculation();
+  const { profile, score, referenceDate } = useCalculation((state) => state);
   return (
     <ScrollBody>
       <Section title={account.ownGroup}>
@@ -31,7 +31,7 @@ export function AccountPage(): ReactNode {
         )}
       </Section>
       <AccountPointsCard score={score.account} />
-      <NextPointCard nextPoint={score.account.nextPoint} />
+      <NextPointCard nextPoint={score.account.nextPoint} referenceDate={referenceDate} />
     </ScrollBody>
   );
 }

@@ -15,7 +15,7 @@ type Step =
 /** Picks a relation, then shows the new person's form in the same route. */
 export function AddDependentSheet(): ReactNode {
   const { dependents } = useMessages();
-  const { isMarried } = useCalculation().profile;
+  const isMarried = useCalculation((state) => state.profile.isMarried);
   const { addDependent, updateProfile } = useCalculatorActions();
   const [step, setStep] = useState<Step>({ name: 'pickRelation' });
 

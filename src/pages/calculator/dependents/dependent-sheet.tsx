@@ -10,7 +10,7 @@ import { PersonSheet } from './person-sheet';
 
 export function DependentSheet({ dependentId }: { dependentId: string }): ReactNode {
   const { dependents } = useMessages();
-  const { rows } = useCalculation().score.dependents;
+  const rows = useCalculation((state) => state.score.dependents.rows);
   const { removeDependent } = useCalculatorActions();
   const row = rows.find(({ dependent }) => dependent.id === dependentId);
   if (row === undefined) return <CloseRoute />;

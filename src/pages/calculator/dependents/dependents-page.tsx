@@ -1,18 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DEPENDENTS_TABLE } from '@/features/score';
 import { useMessages } from '@/shared/i18n';
 import { Button, Card, CardList, Column, Fact, Note, SPACE, Text } from '@/shared/ui';
 
-import { useDeferredCalculation, useCalculatorActions } from '../calculator-context';
+import { useCalculation, useCalculatorActions } from '../calculator-context';
 import { NextPointCard } from '../summary/next-point-card';
 import { OfficialBand, PointsCard } from '../summary/points-card';
 import { DependentCard, PersonCard } from './person-card';
 
 function ListHeader(): ReactNode {
   const { calculator, dependents } = useMessages();
-  const { points, count, band, spouse, rows } = useDeferredCalculation().score.dependents;
+  const { points, count, band, spouse, rows } = useCalculation((state) => state.score.dependents);
   const { openRoute } = useCalculatorActions();
   return (
     <Column gap="md" style={rows.length > 0 && styles.headerAboveRows}>
@@ -57,17 +57,19 @@ function ListHeader(): ReactNode {
 
 function ListFooter(): ReactNode {
   const { dependents } = useMessages();
-  const { nextPoint } = useDeferredCalculation().score.dependents;
+  const nextPoint = useCalculation((state) => state.score.dependents.nextPoint);
+  const referenceDate = useCalculation((state) => state.referenceDate);
   return (
     <Column gap="lg" style={styles.footer}>
       <Note kind="info" text={dependents.neverCounted} />
-      <NextPointCard nextPoint={nextPoint} />
+      <NextPointCard nextPoint={nextPoint} referenceDate={referenceDate} />
     </Column>
   );
 }
 
 export function DependentsPage(): ReactNode {
-  const { rows } = useDeferredCalculation().score.dependents;
+  // Rows are usually edited in a sheet above this list, where they must not delay a keystroke.
+  const rows = useDeferredValue(useCalculation((state) => state.score.dependents.rows));
   return (
     <CardList
       data={rows}

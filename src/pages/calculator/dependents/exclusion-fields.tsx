@@ -9,7 +9,7 @@ import { canApplyExclusion, RARE_EXCLUSIONS, RESIDENCE_EXCLUSIONS } from './excl
 
 function RareExclusionField({ dependent }: { dependent: Dependent }): ReactNode {
   const { dependents } = useMessages();
-  const { questionDate } = useCalculation();
+  const questionDate = useCalculation((state) => state.questionDate);
   const { updateDependent } = useCalculatorActions();
   const [isExpanded, setIsExpanded] = useState(dependent.exclusion !== null);
   if (!isExpanded) {
@@ -39,7 +39,7 @@ function RareExclusionField({ dependent }: { dependent: Dependent }): ReactNode 
 /** Both controls write the single `exclusion` field, so the rare cases show only when residence excludes nobody. */
 export function ExclusionFields({ dependent }: { dependent: Dependent }): ReactNode {
   const { dependents } = useMessages();
-  const { questionDate } = useCalculation();
+  const questionDate = useCalculation((state) => state.questionDate);
   const { updateDependent } = useCalculatorActions();
   const residence = RESIDENCE_EXCLUSIONS.find((exclusion) => exclusion === dependent.exclusion) ?? 'together';
   return (

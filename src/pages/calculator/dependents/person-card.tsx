@@ -33,7 +33,7 @@ export function PersonCard({ title, assessment, onEdit, children }: PersonCardPr
 }
 
 function UnansweredQuestions({ dependent }: { dependent: Dependent }): ReactNode {
-  const { isHouseholdHead } = useCalculation().profile;
+  const isHouseholdHead = useCalculation((state) => state.profile.isHouseholdHead);
   return (
     <>
       {isHouseholdHead === null && <ProfileQuestion field="isHouseholdHead" />}

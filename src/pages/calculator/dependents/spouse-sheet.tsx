@@ -11,7 +11,7 @@ import { PersonSheet } from './person-sheet';
 /** The spouse has no stored row: this sheet edits the same profile fields as the Home tab. */
 export function SpouseSheet(): ReactNode {
   const { dependents } = useMessages();
-  const { spouse } = useCalculation().score.dependents;
+  const spouse = useCalculation((state) => state.score.dependents.spouse);
   const { updateProfile } = useCalculatorActions();
   if (spouse === null) return <CloseRoute />;
   return (

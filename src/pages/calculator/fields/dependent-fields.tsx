@@ -14,7 +14,7 @@ export function getDependentFieldId(dependent: Dependent, field: keyof Dependent
 
 export function DependentBirthDateField({ row }: { row: DependentRow }): ReactNode {
   const { dependents } = useMessages();
-  const { referenceDate } = useCalculation();
+  const referenceDate = useCalculation((state) => state.referenceDate);
   const { updateDependent } = useCalculatorActions();
   const { dependent } = row;
   const isOptional = isAscendant(dependent.relation) && !dependent.ownsHome;
@@ -54,7 +54,7 @@ type DependentQuestionProps = {
 
 export function DependentQuestion({ dependent, field }: DependentQuestionProps): ReactNode {
   const { dependents } = useMessages();
-  const { questionDate } = useCalculation();
+  const questionDate = useCalculation((state) => state.questionDate);
   const { updateDependent } = useCalculatorActions();
   const questions = {
     ownsHome: dependents.askOwnsHome,

@@ -16,16 +16,15 @@ const OWNERSHIP_FIELDS = {
 } as const;
 
 export function OwnershipQuestions({ person }: { person: keyof typeof OWNERSHIP_FIELDS }): ReactNode {
-  const { profile } = useCalculation();
   const fields = OWNERSHIP_FIELDS[person];
-  const ownsNow = profile[fields.ownsNow];
-  const hasSold = !ownsNow && profile[fields.everOwned];
+  const ownsNow = useCalculation((state) => state.profile[fields.ownsNow]);
+  const hasEverOwned = useCalculation((state) => state.profile[fields.everOwned]);
   return (
     <>
       <Divider />
       <ProfileQuestion field={fields.ownsNow} />
       {!ownsNow && <ProfileQuestion field={fields.everOwned} />}
-      {hasSold && <ProfileDateField field={fields.lastSale} />}
+      {!ownsNow && hasEverOwned && <ProfileDateField field={fields.lastSale} />}
     </>
   );
 }

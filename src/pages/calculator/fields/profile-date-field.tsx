@@ -16,11 +16,13 @@ const ERROR_WORDINGS: Record<keyof ProfileDateErrors, ErrorWording> = {
   spouseAccountOpenDate: { afterReference: 'spouseAccountAfterReference' },
 };
 
-type ProfileDateFieldProps = { field: keyof ProfileDateErrors; autoFocus?: boolean };
+type ProfileDateFieldProps = { field: keyof ProfileDateErrors; autoFocusIfEmpty?: boolean };
 
-export function ProfileDateField({ field, autoFocus }: ProfileDateFieldProps): ReactNode {
+export function ProfileDateField({ field, autoFocusIfEmpty }: ProfileDateFieldProps): ReactNode {
   const { homeQuestions, account } = useMessages();
-  const { profile, score, referenceDate } = useCalculation();
+  const value = useCalculation((state) => state.profile[field]);
+  const error = useCalculation((state) => state.score.dateErrors[field]);
+  const referenceDate = useCalculation((state) => state.referenceDate);
   const { updateProfile } = useCalculatorActions();
   const fieldTexts = { ...homeQuestions.dates, ...account.dates };
   return (
@@ -28,12 +30,12 @@ export function ProfileDateField({ field, autoFocus }: ProfileDateFieldProps): R
       fieldId={field}
       label={fieldTexts[field].label}
       hint={fieldTexts[field].hint}
-      value={profile[field]}
+      value={value}
       onChange={(day) => updateProfile({ [field]: day })}
-      error={score.dateErrors[field]}
+      error={error}
       wording={ERROR_WORDINGS[field]}
       ageOn={field === 'birthDate' ? referenceDate : undefined}
-      autoFocus={autoFocus}
+      autoFocus={autoFocusIfEmpty && value === null}
     />
   );
 }

@@ -19,7 +19,8 @@ type ProfileQuestionProps = {
 
 export function ProfileQuestion({ field, hint }: ProfileQuestionProps): ReactNode {
   const { homeQuestions, dependents } = useMessages();
-  const { profile, questionDate } = useCalculation();
+  const answer = useCalculation((state) => state.profile[field]);
+  const questionDate = useCalculation((state) => state.questionDate);
   const { updateProfile } = useCalculatorActions();
   const questions = {
     isMarried: homeQuestions.askMarried,
@@ -35,7 +36,7 @@ export function ProfileQuestion({ field, hint }: ProfileQuestionProps): ReactNod
       testID={field}
       label={questions[field](questionDate)}
       hint={hint}
-      value={profile[field]}
+      value={answer}
       onChange={(value) => updateProfile({ [field]: value })}
     />
   );

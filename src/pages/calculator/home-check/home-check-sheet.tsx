@@ -19,7 +19,7 @@ import { VerdictCard } from './verdict-card';
 /** All state is local: the sheet stores nothing. */
 export function HomeCheckSheet(): ReactNode {
   const { common, homeCheck, formats } = useMessages();
-  const { referenceDate } = useCalculation();
+  const referenceDate = useCalculation((state) => state.referenceDate);
   const [kind, setKind] = useState<HomeFacts['kind']>(null);
   const [isRecentRight, setIsRecentRight] = useState<boolean | null>(null);
   const [isOnlyHome, setIsOnlyHome] = useState<boolean | null>(null);

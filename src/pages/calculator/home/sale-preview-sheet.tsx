@@ -13,7 +13,8 @@ import { listNeededDates } from './answer/needed-dates';
 function SaleResult({ saleDate }: { saleDate: Day }): ReactNode {
   const messages = useMessages();
   const { salePreview, calculator } = messages;
-  const { on, home } = previewSale(useCalculation(), saleDate);
+  const record = useCalculation((state) => state);
+  const { on, home } = previewSale(record, saleDate);
   if (listNeededDates(home, messages).length > 0)
     return <Note kind="warning" text={salePreview.dateNeeded} />;
   return (
@@ -37,7 +38,7 @@ function SaleResult({ saleDate }: { saleDate: Day }): ReactNode {
 
 export function SalePreviewSheet(): ReactNode {
   const { common, salePreview } = useMessages();
-  const { referenceDate } = useCalculation();
+  const referenceDate = useCalculation((state) => state.referenceDate);
   const today = useToday();
   const [saleDate, setSaleDate] = useState<Day | null>(null);
   const isBeforeReference = saleDate !== null && saleDate < referenceDate;

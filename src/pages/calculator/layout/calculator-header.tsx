@@ -10,12 +10,14 @@ import { useCalculation, useCalculatorActions } from '../calculator-context';
 
 export function CalculatorHeader(): ReactNode {
   const { calculator } = useMessages();
-  const { profile, score, referenceDate } = useCalculation();
+  const name = useCalculation((state) => state.profile.name);
+  const score = useCalculation((state) => state.score);
+  const referenceDate = useCalculation((state) => state.referenceDate);
   const { openRoute } = useCalculatorActions();
   const today = useToday();
   return (
     <>
-      <ScreenHeader title={profile.name} hasMenu />
+      <ScreenHeader title={name} hasMenu />
       <Row isSpread canWrap gap="xs" style={styles.summary}>
         <TotalPoints score={score} testID="total" />
         <Touchable

@@ -2,7 +2,7 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useFlushOnUnmount } from '@/features/autosave';
-import { useProfileRecord } from '@/features/profiles';
+import { useHasProfile } from '@/features/profiles';
 import { useMessages } from '@/shared/i18n';
 import { NotFoundScreen, SHEET_SCREEN_OPTIONS } from '@/shared/ui';
 
@@ -24,13 +24,12 @@ export function CalculatorLayout(): ReactNode {
   // Sibling routes do not all receive `id`, so it is read here and passed down by context.
   const { id } = useLocalSearchParams<{ id: string }>();
   const { profiles } = useMessages();
-  const record = useProfileRecord(id);
+  const hasProfile = useHasProfile(id);
   useFlushOnUnmount();
 
-  if (record === undefined)
-    return <NotFoundScreen title={profiles.unknownTitle} body={profiles.unknownBody} />;
+  if (!hasProfile) return <NotFoundScreen title={profiles.unknownTitle} body={profiles.unknownBody} />;
   return (
-    <CalculatorProvider key={id} record={record}>
+    <CalculatorProvider key={id} profileId={id}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {SHEET_ROUTES.map((name) => (

@@ -19,14 +19,15 @@ export const TAB_NAMES = ['home', 'dependents', 'account'] as const;
 
 type TabProps = {
   name: (typeof TAB_NAMES)[number];
-  points: number;
   isSelected: boolean;
   navigation: BottomTabBarProps['navigation'];
 };
 
-function Tab({ name, points, isSelected, navigation }: TabProps): ReactNode {
+function Tab({ name, isSelected, navigation }: TabProps): ReactNode {
   const { calculator, formats } = useMessages();
+  const points = useCalculation((state) => state.score[name].points);
   const styles = useStyles();
+
   const color = isSelected ? 'accent' : 'textMuted';
   return (
     <Touchable
@@ -47,7 +48,6 @@ function Tab({ name, points, isSelected, navigation }: TabProps): ReactNode {
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const { score } = useCalculation();
   const styles = useStyles();
   const selectedName = state.routes[state.index]?.name;
   return (
@@ -57,7 +57,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           <Tab
             key={name}
             name={name}
-            points={score[name].points}
+
             isSelected={name === selectedName}
             navigation={navigation}
           />

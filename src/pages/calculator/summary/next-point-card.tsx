@@ -1,23 +1,24 @@
 import type { ReactNode } from 'react';
 
 import type { NextPoint } from '@/features/score';
-import { getTimeLeft } from '@/shared/calendar';
+import { useToday } from '@/features/today';
+import { type Day, getTimeLeft } from '@/shared/calendar';
 import { useMessages } from '@/shared/i18n';
 import { Card, Heading, Icon, Row, Text } from '@/shared/ui';
 
-import { useDeferredCalculation } from '../calculator-context';
-
 export function NextPointCard({
   nextPoint,
+  referenceDate,
   footnote,
 }: {
   nextPoint: NextPoint;
+  referenceDate: Day;
   footnote?: string | null;
 }): ReactNode {
   const messages = useMessages().calculator.nextPoint;
-  const { referenceDate, questionDate } = useDeferredCalculation();
+  const today = useToday();
   const describeTimeLeft =
-    questionDate === null ? messages.describeTimeLeft : messages.describeTimeAfterReference;
+    referenceDate === today ? messages.describeTimeLeft : messages.describeTimeAfterReference;
   return (
     <Card gap="xs" testID="next-point">
       <Row>

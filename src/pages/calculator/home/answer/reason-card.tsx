@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { HomeScore, StartDecision } from '@/features/score';
+import type { Day } from '@/shared/calendar';
 import { useMessages } from '@/shared/i18n';
 import { Card, Column, Divider, Heading, Note, Text } from '@/shared/ui';
 
-import { useDeferredCalculation } from '../../calculator-context';
 import { CandidateItem } from './candidate-item';
 import { Timeline } from './timeline';
 
@@ -15,11 +15,12 @@ const ASSUMED_PREMISES: HomeScore['premises'] = [
   'spouseSaleAssumedAfterMarriage',
 ];
 
-export function ReasonCard({ home }: { home: HomeScore & StartDecision }): ReactNode {
+type ReasonCardProps = { home: HomeScore & StartDecision; birthDate: Day | null; referenceDate: Day };
+
+export function ReasonCard({ home, birthDate, referenceDate }: ReasonCardProps): ReactNode {
   const { homeAnswer } = useMessages();
-  const { profile, referenceDate } = useDeferredCalculation();
   const { start, candidates, premises } = home;
-  const isLeapDayBirth = profile.birthDate?.endsWith('-02-29') === true;
+  const isLeapDayBirth = birthDate?.endsWith('-02-29') === true;
   return (
     <Card testID="home-reason">
       <Column gap="xs">

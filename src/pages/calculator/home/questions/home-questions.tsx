@@ -11,12 +11,13 @@ import { AscendantOwners, DescendantOwners } from './relative-owners';
 
 export function HomeQuestions(): ReactNode {
   const { homeQuestions, homeCheck } = useMessages();
-  const { birthDate, isMarried, wasMarriedBefore } = useCalculation().profile;
+  const isMarried = useCalculation((state) => state.profile.isMarried);
+  const wasMarriedBefore = useCalculation((state) => state.profile.wasMarriedBefore);
   const { openRoute } = useCalculatorActions();
   return (
     <>
       <Section title={homeQuestions.applicantGroup}>
-        <ProfileDateField field="birthDate" autoFocus={birthDate === null} />
+        <ProfileDateField field="birthDate" autoFocusIfEmpty />
       </Section>
       <Section title={homeQuestions.marriageGroup}>
         <ProfileQuestion field="isMarried" />

@@ -15,7 +15,7 @@ import { clearOwnership, isBlankAscendant } from './owner-rows';
 /** Offers existing rows in place of `blankOwner`. A second row for one person would leave the first counted. */
 function ExistingAscendants({ blankOwner }: { blankOwner: Dependent }): ReactNode {
   const messages = useMessages();
-  const { dependents } = useCalculation();
+  const dependents = useCalculation((state) => state.dependents);
   const { updateDependent, removeDependent } = useCalculatorActions();
   const candidates = dependents.filter(({ relation, ownsHome }) => isAscendant(relation) && !ownsHome);
 
@@ -45,7 +45,7 @@ function ExistingAscendants({ blankOwner }: { blankOwner: Dependent }): ReactNod
 
 export function AscendantOwnerCard({ row }: { row: DependentRow }): ReactNode {
   const { homeQuestions, dependents } = useMessages();
-  const { isMarried } = useCalculation().profile;
+  const isMarried = useCalculation((state) => state.profile.isMarried);
   const actions = useCalculatorActions();
   const { dependent } = row;
   const relations = RELATIONS.filter(isAscendant).filter(

@@ -1,6 +1,16 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import type { ProfileEditor } from '@/features/profiles';
 import type { DependentRow } from '@/features/score';
 import { type Dependent, isAscendant } from '@/shared/profile';
+
+import { useCalculation } from '../../calculator-context';
+
+export function useOwnerRows(): DependentRow[] {
+  return useCalculation(
+    useShallow((state) => state.score.dependents.rows.filter(({ dependent }) => dependent.ownsHome)),
+  );
+}
 
 export function isOwnerInHousehold({ ownershipEffect }: DependentRow): boolean {
   return ownershipEffect !== null && ownershipEffect.kind !== 'outsideHousehold';

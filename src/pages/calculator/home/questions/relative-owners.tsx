@@ -7,17 +7,16 @@ import { Button, Note, YesNoField } from '@/shared/ui';
 
 import { useCalculation, useCalculatorActions } from '../../calculator-context';
 import { AscendantOwnerCard, DescendantOwnerCard } from './owner-cards';
-import { clearOwnership, isOwnerInHousehold } from './owner-rows';
+import { clearOwnership, isOwnerInHousehold, useOwnerRows } from './owner-rows';
 
 /** The answer is derived from the rows: "yes" adds an owning row, to which the age-60 rule applies. */
 export function AscendantOwners(): ReactNode {
   const { homeQuestions, dependents } = useMessages();
-  const { score, questionDate } = useCalculation();
+
+  const questionDate = useCalculation((state) => state.questionDate);
   const actions = useCalculatorActions();
   const [isRefused, setIsRefused] = useState(false);
-  const rows = score.dependents.rows.filter(
-    ({ dependent }) => dependent.ownsHome && isAscendant(dependent.relation),
-  );
+  const rows = useOwnerRows().filter(({ dependent }) => isAscendant(dependent.relation));
   const householdRows = rows.filter(isOwnerInHousehold);
 
   function addOwner(): void {
@@ -52,11 +51,11 @@ export function AscendantOwners(): ReactNode {
 /** The answer is "yes" if `relativeOwnsHomeNow` is set or a descendant's row in the household owns a home. */
 export function DescendantOwners(): ReactNode {
   const { homeQuestions } = useMessages();
-  const { profile, score, questionDate } = useCalculation();
+  const relativeOwnsHomeNow = useCalculation((state) => state.profile.relativeOwnsHomeNow);
+
+  const questionDate = useCalculation((state) => state.questionDate);
   const actions = useCalculatorActions();
-  const rows = score.dependents.rows.filter(
-    ({ dependent }) => dependent.ownsHome && !isAscendant(dependent.relation),
-  );
+  const rows = useOwnerRows().filter(({ dependent }) => !isAscendant(dependent.relation));
   const householdRows = rows.filter(isOwnerInHousehold);
 
   function changeAnswer(hasOwner: boolean): void {
@@ -69,7 +68,7 @@ export function DescendantOwners(): ReactNode {
       <YesNoField
         testID="relativeOwnsHomeNow"
         label={homeQuestions.askDescendantOwns(questionDate)}
-        value={profile.relativeOwnsHomeNow || householdRows.length > 0}
+        value={relativeOwnsHomeNow || householdRows.length > 0}
         onChange={changeAnswer}
       />
       {rows.map((row) => (
