@@ -24,6 +24,7 @@ module.exports = {
   scheme: 'naite',
   version,
   orientation: 'portrait',
+  updates: { enabled: false },
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: ICON_BACKGROUND,

@@ -20,7 +20,6 @@
       }
       #root {
         display: flex;
-        word-break: keep-all;
       }
     </style>
   </head>

@@ -38,7 +38,7 @@ test('the disputed day gives both figures', async () => {
 
 test('a missing marriage date under 30 is shown as a needed date', async () => {
   await renderCalculator({ profile: { birthDate: '2000-05-01', isMarried: true } });
-  expect(screen.getByRole('button', { name: 'Enter: Marriage registration date' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Enter marriage registration date' })).toBeOnTheScreen();
 });
 
 test('a planned marriage under 30 is shown as an earlier start', async () => {
@@ -64,6 +64,13 @@ test('choosing an existing parent as the owner stops counting that parent', asyn
   await pressButton('Parent · born January 1, 1955');
   await pressTestId('tab-dependents');
   expect(screen.getByTestId('verdict')).toHaveTextContent('Not counted');
+});
+
+test("confirming that an owner is a counted parent's spouse stops counting that parent", async () => {
+  await renderCalculator({ profile: { ...single, isHouseholdHead: true }, dependents: [countedParent] });
+  await pressTestId('ascendantOwnsHome-yes');
+  await pressButton('They are a couple');
+  expect(screen.getByTestId('tab-dependents')).toHaveTextContent('Dependents5 points');
 });
 
 test('answering yes and then no about parents leaves no row', async () => {

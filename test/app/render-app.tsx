@@ -11,7 +11,7 @@ export function createServicesWith(households) {
   return createTestServices(createStorageEntries(households.map(createRecord)));
 }
 
-export function flushPromises() {
+function flushPromises() {
   return act(async () => {});
 }
 

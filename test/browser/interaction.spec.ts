@@ -23,13 +23,13 @@ test('the shortcut scrolls the answer into view', async ({ page }) => {
 
 test('a 0 for lack of a date leads to the field', async ({ page }) => {
   await openCalculator(page, { profile: { ...single.profile, everOwnedHome: true } });
-  await page.getByRole('button', { name: 'Enter: Your last sale date' }).click();
+  await page.getByRole('button', { name: 'Enter your last sale date' }).click();
   await expect(page.getByTestId('lastDisposalDate')).toBeFocused();
 });
 
 test('the Account tab leads to a missing birth date', async ({ page }) => {
   await openCalculator(page, {}, 'account');
-  await page.getByRole('button', { name: 'Enter: Birth date' }).click();
+  await page.getByRole('button', { name: 'Enter birth date' }).click();
   await expect(page.getByTestId('birthDate')).toBeInViewport();
 });
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createRecord, createStorageEntries, type HouseholdOverrides } from '../support/households';
 
-export type AppSetup = {
+type AppSetup = {
   /** Stored profiles. Omit for a fresh install. */
   households?: HouseholdOverrides[];
   extraEntries?: Record<string, string>;
@@ -13,7 +13,7 @@ export type AppSetup = {
 const FIXED_TIME = '2026-10-20T10:00:00Z';
 
 /** Seeds localStorage once per tab, so that a reload sees only what the app itself stored. */
-export async function seedStorage(page: Page, { households, extraEntries }: AppSetup): Promise<void> {
+async function seedStorage(page: Page, { households, extraEntries }: AppSetup): Promise<void> {
   const entries = { ...(households && createStorageEntries(households.map(createRecord))), ...extraEntries };
   await page.addInitScript((seedEntries) => {
     if (sessionStorage.getItem('isSeeded') !== null) return;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { addDays, countDays } from '@/shared/calendar';
-import { RELATIONS } from '@/shared/profile';
+import { EXCLUSIONS, RELATIONS } from '@/shared/profile';
 
 export const SEED = 20261124;
 
@@ -33,14 +33,6 @@ function createHouseholdArbitrary(createDay) {
   const createOptionalDay = (from, to) => fc.option(createDay(from, to), { freq: 10 });
   const rareBoolean = fc.noBias(fc.nat(11)).map((value) => value === 0);
   const optionalBoolean = fc.option(fc.boolean());
-  const exclusions = [
-    'otherRegister',
-    'livesElsewhere',
-    'foreignNational',
-    'longStayAbroad',
-    'careFacility',
-    'spouseNotHead',
-  ];
   const dependent = fc.record({
     relation: fc.constantFrom(...RELATIONS),
     birthDate: createOptionalDay('1955-01-01', '2030-12-31'),
@@ -49,7 +41,7 @@ function createHouseholdArbitrary(createDay) {
     ownsHome: rareBoolean,
     spouseOwnsHome: optionalBoolean,
     childParentsDeceased: fc.boolean(),
-    exclusion: fc.oneof({ arbitrary: fc.constant(null), weight: 5 }, fc.constantFrom(...exclusions)),
+    exclusion: fc.oneof({ arbitrary: fc.constant(null), weight: 5 }, fc.constantFrom(...EXCLUSIONS)),
   });
   return fc.record({
     referenceDate: createDay('2022-01-01', '2029-12-31'),

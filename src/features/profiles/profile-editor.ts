@@ -10,10 +10,8 @@ import type { Services } from '@/shared/services';
 import { MAX_DEPENDENT_COUNT } from './limits';
 import { findRecord, type ProfilesStore } from './profiles-store';
 
-export type ProfileChanges = Partial<
-  Omit<Profile, 'id' | 'name' | 'cachedTotal' | 'createdAt' | 'updatedAt'>
->;
-export type DependentChanges = Partial<Omit<Dependent, 'id' | 'profileId' | 'sortOrder'>>;
+type ProfileChanges = Partial<Omit<Profile, 'id' | 'name' | 'cachedTotal' | 'createdAt' | 'updatedAt'>>;
+type DependentChanges = Partial<Omit<Dependent, 'id' | 'profileId' | 'sortOrder'>>;
 
 /** Edits one profile's entries. Its writes are debounced, and it is a no-op once the profile is deleted. */
 export type ProfileEditor = {

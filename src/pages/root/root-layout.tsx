@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
@@ -13,23 +13,25 @@ export const STACK_SETTINGS = { anchor: 'index' };
 export function RootLayout(): ReactNode {
   const { disclaimerAccepted } = useSettings().settings;
   const language = useLanguage();
-  const colors = useColors();
+  const { background } = useColors();
   return (
     <MessagesProvider language={language}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
-        <Stack.Protected guard={!disclaimerAccepted}>
-          <Stack.Screen name="notice" />
-        </Stack.Protected>
-        <Stack.Protected guard={disclaimerAccepted}>
-          <Stack.Screen name="index" />
-          <Stack.Screen name="profile/[id]" />
-          <Stack.Screen name="rules" />
-          <Stack.Screen name="about" />
-          <Stack.Screen name="menu" options={SHEET_SCREEN_OPTIONS} />
-          <Stack.Screen name="manage/[id]" options={SHEET_SCREEN_OPTIONS} />
-        </Stack.Protected>
-      </Stack>
+      <NavigationThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={!disclaimerAccepted}>
+            <Stack.Screen name="notice" />
+          </Stack.Protected>
+          <Stack.Protected guard={disclaimerAccepted}>
+            <Stack.Screen name="index" />
+            <Stack.Screen name="profile/[id]" />
+            <Stack.Screen name="rules" />
+            <Stack.Screen name="about" />
+            <Stack.Screen name="menu" options={SHEET_SCREEN_OPTIONS} />
+            <Stack.Screen name="manage/[id]" options={SHEET_SCREEN_OPTIONS} />
+          </Stack.Protected>
+        </Stack>
+      </NavigationThemeProvider>
       <SaveErrorBanner />
     </MessagesProvider>
   );

@@ -23,12 +23,12 @@ export type DateInputError =
   | { kind: 'ambiguous'; year: number; month: number; alternative: Day };
 
 /** `pending` is text that further typing may complete. It occurs only while `isFinal` is false. */
-export type DateInput =
+type DateInput =
   | { status: 'empty' | 'pending' }
   | { status: 'valid'; day: Day }
   | { status: 'invalid'; error: DateInputError };
 
-export type DateInputOptions = {
+type DateInputOptions = {
   today: Day;
   /** A two-digit birth year resolves to the latest day up to `today`; any other, to the day nearest it. */
   isBirthDate: boolean;

@@ -1,5 +1,5 @@
 /** The lexical form of a typed date. Digit groups stay strings because their length is significant. */
-export type DateTokens =
+type DateTokens =
   | { kind: 'fields'; year: string; month: string; day: string }
   | { kind: 'sixDigits'; digits: string }
   | { kind: 'empty' | 'incomplete' | 'dayMissing' | 'yearLast' | 'tooManyDigits' | 'unreadable' };

@@ -1,10 +1,10 @@
 export { createBlankDependent, createBlankProfile } from './defaults';
-export { isAscendant, isSpouseAscendant, type Relation, RELATIONS } from './relation';
 export {
-  type Dependent,
-  dependentSchema,
+  canApplyExclusion,
   type Exclusion,
-  type Profile,
-  type ProfileRecord,
-  profileSchema,
-} from './schema';
+  EXCLUSIONS,
+  RARE_EXCLUSIONS,
+  RESIDENCE_EXCLUSIONS,
+} from './exclusion';
+export { isAscendant, isSpouseAscendant, type Relation, RELATIONS } from './relation';
+export { type Dependent, dependentSchema, type Profile, type ProfileRecord, profileSchema } from './schema';

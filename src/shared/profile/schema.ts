@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { type Day, isDay, MAX_DAY, MIN_DAY } from '@/shared/calendar';
 
+import { EXCLUSIONS } from './exclusion';
 import { RELATIONS } from './relation';
 
 const optionalDaySchema = v.nullable(
@@ -12,14 +13,6 @@ const instantSchema = v.pipe(
   v.isoTimestamp(),
   v.check((value) => !Number.isNaN(Date.parse(value))),
 );
-const exclusionSchema = v.picklist([
-  'otherRegister',
-  'livesElsewhere',
-  'foreignNational',
-  'longStayAbroad',
-  'careFacility',
-  'spouseNotHead',
-]);
 
 /** Every boolean describes the reference date, including the fields named `…Now`. */
 export const profileSchema = v.object({
@@ -62,11 +55,10 @@ export const dependentSchema = v.object({
   /** An ascendant's own spouse owns a home. Null until answered. */
   spouseOwnsHome: v.nullable(v.boolean()),
   childParentsDeceased: v.boolean(),
-  exclusion: v.nullable(exclusionSchema),
+  exclusion: v.nullable(v.picklist(EXCLUSIONS)),
   sortOrder: v.number(),
 });
 
 export type Profile = v.InferOutput<typeof profileSchema>;
 export type Dependent = v.InferOutput<typeof dependentSchema>;
-export type Exclusion = v.InferOutput<typeof exclusionSchema>;
 export type ProfileRecord = { profile: Profile; dependents: readonly Dependent[] };

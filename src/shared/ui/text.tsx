@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorName, TYPOGRAPHY } from './theme';
 import { useColors } from './theme-context';
@@ -33,6 +33,6 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 }):
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
-  base: { flexShrink: 1, maxWidth: '100%' },
+  base: { flexShrink: 1, maxWidth: '100%', ...Platform.select({ web: { wordBreak: 'keep-all' } }) },
   centered: { textAlign: 'center' },
 });

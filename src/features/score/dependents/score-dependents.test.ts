@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
 
+import { EXCLUSIONS } from '@/shared/profile';
+
 import { scoreHousehold } from '../../../../test/support/score-household';
 
 const parent = { relation: 'parent', sameRegisterSince: '2020-01-01', spouseOwnsHome: false };
@@ -13,14 +15,7 @@ function assessRow(dependent, profile = {}) {
   return scoreHousehold(household, '2027-01-07').dependents.rows[0];
 }
 
-test.each([
-  'otherRegister',
-  'livesElsewhere',
-  'foreignNational',
-  'longStayAbroad',
-  'careFacility',
-  'spouseNotHead',
-])('exclusion %s rejects an otherwise eligible parent', (exclusion) => {
+test.each(EXCLUSIONS)('exclusion %s rejects an otherwise eligible parent', (exclusion) => {
   expect(assessRow({ ...parent, exclusion }).verdict).toEqual({ status: 'notCounted', reason: exclusion });
 });
 

@@ -5,7 +5,7 @@ import { getHouseholdOn } from '../household';
 import { type HomeScore, scoreHome } from './score-home';
 import { createStart } from './start-date';
 
-export type SalePreview = { on: Day; home: HomeScore };
+type SalePreview = { on: Day; home: HomeScore };
 
 /** Scores the first day without a home, assuming that every owner in `record` sells on `saleDate`. */
 export function previewSale({ profile, dependents }: ProfileRecord, saleDate: Day): SalePreview {

@@ -5,6 +5,7 @@ import { isAscendant } from '@/shared/profile';
 import { Card } from '@/shared/ui';
 
 import { DependentBirthDateField, DependentQuestion, RegisterDateField } from '../fields/dependent-fields';
+import { OwnerSpousePrompts } from '../fields/owner-spouse-prompts';
 import { ProfileQuestion } from '../fields/profile-question';
 import { OwnershipNote } from '../summary/ownership-note';
 import { ExclusionFields } from './exclusion-fields';
@@ -44,12 +45,13 @@ export function DependentForm({ row }: { row: DependentRow }): ReactNode {
   const { dependent } = row;
   return (
     <>
-      <Card gap="xs">
+      <Card gap="md">
         <ExclusionFields dependent={dependent} />
       </Card>
       <Card>
         {isAscendant(dependent.relation) ? <AscendantFields row={row} /> : <DescendantFields row={row} />}
         <OwnershipNote effect={row.ownershipEffect} />
+        <OwnerSpousePrompts dependent={dependent} />
       </Card>
       <RelationField dependent={dependent} />
     </>

@@ -1,11 +1,16 @@
 import { type ReactNode, useState } from 'react';
 
 import { useMessages } from '@/shared/i18n';
-import { type Dependent, isAscendant } from '@/shared/profile';
+import {
+  canApplyExclusion,
+  type Dependent,
+  isAscendant,
+  RARE_EXCLUSIONS,
+  RESIDENCE_EXCLUSIONS,
+} from '@/shared/profile';
 import { Button, ChoiceField } from '@/shared/ui';
 
 import { useCalculation, useCalculatorActions } from '../calculator-context';
-import { canApplyExclusion, RARE_EXCLUSIONS, RESIDENCE_EXCLUSIONS } from './exclusions';
 
 function RareExclusionField({ dependent }: { dependent: Dependent }): ReactNode {
   const { dependents } = useMessages();

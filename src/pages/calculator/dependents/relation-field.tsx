@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import { useMessages } from '@/shared/i18n';
-import { type Dependent, type Relation, RELATIONS } from '@/shared/profile';
+import { canApplyExclusion, type Dependent, type Relation, RELATIONS } from '@/shared/profile';
 import { Button, Card, ChoiceField } from '@/shared/ui';
 
 import { useCalculatorActions } from '../calculator-context';
-import { canApplyExclusion } from './exclusions';
 
 export function RelationField({ dependent }: { dependent: Dependent }): ReactNode {
   const { dependents } = useMessages();

@@ -10,11 +10,21 @@ import {
   RIGHTS_COUNT_FROM,
 } from '@/features/home-check';
 import { useMessages } from '@/shared/i18n';
-import { Button, Card, ChoiceField, goBack, Note, Prose, Sheet, Text, YesNoField } from '@/shared/ui';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  goBack,
+  HiddenWithKeyboard,
+  Prose,
+  Sheet,
+  Text,
+  YesNoField,
+} from '@/shared/ui';
 
 import { useCalculation } from '../calculator-context';
 import { QuantityField } from './quantity-field';
-import { VerdictCard } from './verdict-card';
+import { VerdictCard, VerdictLine } from './verdict-card';
 
 /** All state is local: the sheet stores nothing. */
 export function HomeCheckSheet(): ReactNode {
@@ -36,7 +46,18 @@ export function HomeCheckSheet(): ReactNode {
   const canCount = isPurchaseRight(kind) ? isRecentRight === true : kind !== null && kind !== 'officetel';
 
   return (
-    <Sheet title={homeCheck.title} isFullHeight footer={<Button label={common.done} onPress={goBack} />}>
+    <Sheet
+      title={homeCheck.title}
+      isFullHeight
+      footer={
+        <>
+          <VerdictLine verdict={verdict} />
+          <HiddenWithKeyboard>
+            <Button label={common.done} onPress={goBack} />
+          </HiddenWithKeyboard>
+        </>
+      }
+    >
       <Text variant="hint" color="textMuted">
         {homeCheck.intro}
       </Text>
@@ -94,13 +115,7 @@ export function HomeCheckSheet(): ReactNode {
           </>
         )}
       </Card>
-      {verdict.status === 'incomplete' ? (
-        <Card tone="incomplete">
-          <Note kind="warning" icon="question" text={homeCheck.missingFacts[verdict.missingFact]} />
-        </Card>
-      ) : (
-        <VerdictCard verdict={verdict} />
-      )}
+      {verdict.status !== 'incomplete' && <VerdictCard verdict={verdict} />}
       <Card>
         <Prose markdown={homeCheck.exceptionsMarkdown} />
       </Card>

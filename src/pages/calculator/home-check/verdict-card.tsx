@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { HomeVerdict } from '@/features/home-check';
 import { type Messages, useMessages } from '@/shared/i18n';
-import { Card, Divider, Heading, Icon, Row, Text } from '@/shared/ui';
+import { Card, Divider, Heading, Icon, Note, Row, Text } from '@/shared/ui';
 
 type FinalVerdict = Exclude<HomeVerdict, { status: 'incomplete' }>;
 
@@ -38,5 +38,19 @@ export function VerdictCard({ verdict }: { verdict: FinalVerdict }): ReactNode {
       <Divider />
       <Text variant="hintStrong">{homeCheck.howToAnswer[verdict.status]}</Text>
     </Card>
+  );
+}
+
+/** The verdict, or the next answer that it needs, in one line. */
+export function VerdictLine({ verdict }: { verdict: HomeVerdict }): ReactNode {
+  const { homeCheck } = useMessages();
+  if (verdict.status === 'incomplete') {
+    return <Note kind="info" icon="question" text={homeCheck.missingFacts[verdict.missingFact]} />;
+  }
+  return (
+    <Note
+      kind={verdict.status === 'exempt' ? 'success' : 'warning'}
+      text={homeCheck.verdicts[verdict.status]}
+    />
   );
 }

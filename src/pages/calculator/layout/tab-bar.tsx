@@ -69,13 +69,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tabs: { ...CENTERED_COLUMN, flexDirection: 'row', paddingHorizontal: SPACE.sm },
+  tabs: { ...CENTERED_COLUMN, flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.sm },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '28%',
+    minWidth: '25%',
     alignItems: 'center',
-    paddingVertical: SPACE.xs,
+    padding: SPACE.xs,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },

@@ -1,17 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { Activity, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useMessages } from '@/shared/i18n';
-import {
-  BAR_MAX_FONT_SCALE,
-  createThemedStyles,
-  Divider,
-  HiddenWithKeyboard,
-  Screen,
-  SPACE,
-  Text,
-} from '@/shared/ui';
+import { BAR_MAX_FONT_SCALE, Divider, HiddenWithKeyboard, Screen, SPACE, Text } from '@/shared/ui';
 
 import { CalculatorHeader } from './calculator-header';
 import { TAB_NAMES, TabBar } from './tab-bar';
@@ -24,7 +17,7 @@ function TabScene({ routeKey, children }: { routeKey: string; children: ReactNod
 
 export function TabsLayout(): ReactNode {
   const { calculator } = useMessages();
-  const styles = useStyles();
+
   return (
     <Screen>
       <CalculatorHeader />
@@ -32,7 +25,7 @@ export function TabsLayout(): ReactNode {
         backBehavior="none"
         tabBar={(props) => <TabBar {...props} />}
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
-        screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: styles.scene }}
+        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       >
         {TAB_NAMES.map((name) => (
           <Tabs.Screen key={name} name={name} />
@@ -54,7 +47,4 @@ export function TabsLayout(): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  scene: { backgroundColor: colors.background },
-  footer: { flexShrink: 0, padding: SPACE.sm },
-}));
+const styles = StyleSheet.create({ footer: { flexShrink: 0, padding: SPACE.sm } });

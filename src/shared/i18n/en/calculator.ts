@@ -1,5 +1,8 @@
 import type { Messages } from '../ko';
-import * as koreanFormats from '../ko/formats';
+import {
+  formatDependentBand as formatKoreanDependentBand,
+  formatPeriodBand as formatKoreanPeriodBand,
+} from '../ko/formats';
 import { formatDay, formatDependentBand, formatDuration, formatPeriodBand, formatPoints } from './formats';
 
 export const calculator: Messages['calculator'] = {
@@ -10,9 +13,8 @@ export const calculator: Messages['calculator'] = {
   describeTotal: (total, maxTotal) => `Total ${total} out of ${maxTotal}`,
   formatOutOf: (maxPoints) => `/ ${maxPoints}`,
   officialBand: 'What to select on 청약홈',
-  formatOfficialPeriodBand: (band) => `${koreanFormats.formatPeriodBand(band)}\n${formatPeriodBand(band)}`,
-  formatOfficialDependentBand: (band) =>
-    `${koreanFormats.formatDependentBand(band)}\n${formatDependentBand(band)}`,
+  formatOfficialPeriodBand: (band) => `${formatKoreanPeriodBand(band)}\n${formatPeriodBand(band)}`,
+  formatOfficialDependentBand: (band) => `${formatKoreanDependentBand(band)}\n${formatDependentBand(band)}`,
   reference: {
     title: 'Reference date',
     change: 'Change the reference date',

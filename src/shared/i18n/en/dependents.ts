@@ -41,6 +41,8 @@ export const dependents: Messages['dependents'] = {
   askSpouseOwnsHome: createDatedQuestion('Does their husband or wife own a home?'),
   spouseOwnsHomeHint:
     'Wherever that person lives. If that owner is on your register, add them as a person too.',
+  askOwnerSpouse: (person) => `Is this owner married to “${person}”? If so, neither counts as a dependent.`,
+  confirmOwnerSpouse: 'They are a couple',
   askEverMarried: createDatedQuestion('Are they, or have they ever been, married?'),
   askParentsDeceased: createDatedQuestion('Have both their parents died?'),
   showRareExclusions: 'Nationality, time abroad and other rare cases',
@@ -51,7 +53,7 @@ export const dependents: Messages['dependents'] = {
     longStayAbroad: {
       label: 'Abroad for over 90 days running',
       description:
-        'For a parent, grandparent or child of 30 or over, within the required time on the register. For a younger child, on the reference date.',
+        'For a parent or grandparent, within 3 years. For a child of 30 or over, within the required time on the register. For a younger child, on the reference date.',
     },
     careFacility: { label: 'Registered at a care facility for the elderly within 3 years' },
     spouseNotHead: { label: "On your spouse's separate register, where your spouse is not head" },

@@ -19,7 +19,7 @@ export const rules: Messages['rules'] = {
   formatDependentsMarkdown: ({ ascendantMonths, adultChild }) => `
 - A spouse counts on any register. Anyone else must be on your or your spouse's register, and really live there.
 - A parent or grandparent needs ${formatMonths(ascendantMonths)} on the register without a break, and you must be the household head. If they or their spouse own a home, they do not count, at any age.
-- A child must never have married. So must a grandchild, whose parents must both have died.
+- A child or grandchild must never have married. A grandchild counts only when both parents have died.
 - A child or grandchild aged 30 or over needs ${formatMonths(adultChild.months)} on the register, or ${formatMonths(adultChild.amendedMonths)} for announcements from ${formatDay(adultChild.amendedOn)}.
 - A spouse aside, foreign nationals and people abroad for over 90 days running do not count. Nor does a parent or grandparent registered at a care facility.
 `,

@@ -30,7 +30,7 @@ export const dependents = {
   optionalBirthDateHint: '주민등록표등본에 적힌 날짜예요. 집이 없는 분은 비워 둬도 돼요.',
   registerDateLabel: '같은 등본에 오른 날',
   registerDateHint: '주민등록표초본에서 확인해요. 중간에 분리했다면 다시 합친 날이에요.',
-  askResidence: createDatedQuestion('본인이나 배우자의 등본에 올라 있고, 그곳에 사나요?'),
+  askResidence: createDatedQuestion('본인이나 배우자의 등본에 올라 있고, 실제로 그곳에 살고 있나요?'),
   residenceHint: '배우자의 전혼 자녀는 본인의 등본에 있어야 해요.',
   residences: {
     together: '예, 같은 등본이고 함께 살아요',
@@ -41,6 +41,9 @@ export const dependents = {
   askOwnsHome: createDatedQuestion('이분 명의의 집이 있나요?'),
   askSpouseOwnsHome: createDatedQuestion('이분의 배우자에게 집이 있나요?'),
   spouseOwnsHomeHint: '따로 살아도 해당해요. 집이 있는 그분이 같은 등본에 있다면 가족으로도 추가해 주세요.',
+  askOwnerSpouse: (person: string): string =>
+    `이분이 ‘${person}’의 배우자인가요? 부부라면 두 분 모두 부양가족에서 빠져요.`,
+  confirmOwnerSpouse: '두 분은 부부예요',
   askEverMarried: createDatedQuestion('이분이 혼인 중이거나 혼인한 적이 있나요?'),
   askParentsDeceased: createDatedQuestion('이 손자녀의 부모가 모두 사망했나요?'),
   showRareExclusions: '외국 국적, 해외 체류 등 드문 경우',
@@ -51,7 +54,7 @@ export const dependents = {
     longStayAbroad: {
       label: '90일 넘게 계속 해외에 머물렀어요',
       description:
-        '부모·조부모와 만 30세 이상 자녀는 등본에 함께 있어야 하는 기간 중에, 만 30세 미만 자녀는 기준일에 그런 경우예요.',
+        '부모·조부모는 최근 3년을, 만 30세 이상 자녀는 등본에 함께 있어야 하는 기간을 봐요. 만 30세 미만 자녀는 기준일에 체류 중일 때만 해당해요.',
     },
     careFacility: { label: '최근 3년 안에 노인요양시설에 주민등록을 둔 적이 있어요' },
     spouseNotHead: { label: '배우자의 분리된 등본에 있는데, 배우자가 세대주가 아니에요' },

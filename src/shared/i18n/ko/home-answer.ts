@@ -9,7 +9,7 @@ export const homeAnswer = {
   countedPeriod: '인정 기간',
   zeroBand: '만30세 미만 미혼자 또는 유주택자',
   dateNeededTitle: '날짜가 더 필요해요',
-  dateNeededBody: '규칙에 따른 0점이 아니에요. 아래 날짜를 입력하거나 고치면 바로 계산해요.',
+  dateNeededBody: '규칙에 따른 0점이 아니에요. 필요한 날짜를 입력하거나 고치면 바로 계산해요.',
   describeFieldLink: (label: string): string => `${label} 입력하기`,
   describeOwnerBirthDate: (relation: string): string => `${relation} 생년월일`,
   ownsHomeTitle: '세대에 집이 있어요',
@@ -48,7 +48,7 @@ export const homeAnswer = {
     turned30: '이보다 이른 혼인신고일도, 반영할 더 늦은 처분일도 없어요.',
     marriage: '만 30세 전에 혼인하면 신고한 날부터 세요.',
     firstMarriage: '이미 끝난 혼인도, 만 30세 전이라면 신고한 날부터 세요.',
-    ownSale: '집을 가졌던 적이 있으면 가장 최근에 무주택이 된 날부터 세요.',
+    ownSale: '집을 가졌던 적이 있으면 가장 최근에 무주택이 된 날부터 새로 세요.',
     spouseSale: '혼인 후 배우자가 가졌던 집도 반영해서, 가장 최근에 무주택이 된 날부터 세요.',
   },
   rejectionReasons: {

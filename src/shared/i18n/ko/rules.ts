@@ -17,7 +17,7 @@ export const rules = {
     '민영주택 일반공급 1순위 가점제를 기준으로 해요. 노부모부양 특별공급은 계산법이 달라서 다루지 않아요.',
   describeVersion: (day: Day): string => `${formatDay(day)} 개정 규칙 기준`,
   describeHistory: (earliestDay: Day): string =>
-    `기준일에 시행 중인 규칙으로 계산해요. ${formatDay(earliestDay)}보다 이른 기준일에는 그날의 규칙을 써요.`,
+    `기준일에 시행 중인 규칙으로 계산해요. 개정 내용은 ${formatDay(earliestDay)}부터 반영했고, 더 이른 기준일에는 그중 가장 오래된 규칙을 써요.`,
   describePart: (part: string, maxPoints: number): string => `${part} · 최대 ${maxPoints}점`,
   homeMarkdown: `
 - 세대원 모두 집이 없어야 해요. 세대원은 본인과 배우자, 그리고 두 사람의 주민등록표등본에 있는 직계존속, 직계비속과 직계비속의 배우자예요.

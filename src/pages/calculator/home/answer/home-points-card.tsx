@@ -48,7 +48,9 @@ export function HomePointsCard({ points, home, title, testID }: HomePointsCardPr
       tone={home.status === 'counting' ? 'hero' : zeroTone}
       testID={testID}
       illustration={
-        <TreeRings size={108} ringCount={HOME_TABLE.bands.length} highlightedCount={reachedBandCount} />
+        !isDateNeeded && (
+          <TreeRings size={108} ringCount={HOME_TABLE.bands.length} highlightedCount={reachedBandCount} />
+        )
       }
     >
       {isDateNeeded ? <DateNeededReason neededDates={neededDates} /> : <HomeDetails home={home} />}

@@ -9,19 +9,20 @@ import { Button, Card, ChoiceField, Text } from '@/shared/ui';
 import { useCalculation, useCalculatorActions } from '../../calculator-context';
 import { describePerson } from '../../describe-dependent';
 import { DependentBirthDateField } from '../../fields/dependent-fields';
+import { OwnerSpousePrompts } from '../../fields/owner-spouse-prompts';
 import { OwnershipNote } from '../../summary/ownership-note';
-import { clearOwnership, isBlankAscendant } from './owner-rows';
+import { clearOwnership, hasOnlyHomeTabEntries } from './owner-rows';
 
-/** Offers existing rows in place of `blankOwner`. A second row for one person would leave the first counted. */
-function ExistingAscendants({ blankOwner }: { blankOwner: Dependent }): ReactNode {
+/** Offers existing rows in place of `newOwner`. A second row for one person would leave the first counted. */
+function ExistingAscendants({ newOwner }: { newOwner: Dependent }): ReactNode {
   const messages = useMessages();
   const dependents = useCalculation((state) => state.dependents);
   const { updateDependent, removeDependent } = useCalculatorActions();
   const candidates = dependents.filter(({ relation, ownsHome }) => isAscendant(relation) && !ownsHome);
 
-  function selectOwner(dependentId: string): void {
-    updateDependent(dependentId, { ownsHome: true });
-    removeDependent(blankOwner.id);
+  function selectOwner({ id, birthDate }: Dependent): void {
+    updateDependent(id, { ownsHome: true, birthDate: birthDate ?? newOwner.birthDate });
+    removeDependent(newOwner.id);
   }
 
   if (candidates.length === 0) return null;
@@ -36,7 +37,7 @@ function ExistingAscendants({ blankOwner }: { blankOwner: Dependent }): ReactNod
           variant="link"
           icon="forward"
           label={describePerson(candidate, messages)}
-          onPress={() => selectOwner(candidate.id)}
+          onPress={() => selectOwner(candidate)}
         />
       ))}
     </View>
@@ -53,6 +54,7 @@ export function AscendantOwnerCard({ row }: { row: DependentRow }): ReactNode {
   );
   return (
     <Card gap="sm" testID="owner-card">
+      {hasOnlyHomeTabEntries(dependent) && <ExistingAscendants newOwner={dependent} />}
       <ChoiceField
         label={dependents.relationLabel}
         options={relations.map((value) => ({ value, label: dependents.relations[value] }))}
@@ -60,8 +62,8 @@ export function AscendantOwnerCard({ row }: { row: DependentRow }): ReactNode {
         onChange={(relation) => actions.updateDependent(dependent.id, { relation })}
       />
       <DependentBirthDateField row={row} />
-      {isBlankAscendant(dependent) && <ExistingAscendants blankOwner={dependent} />}
       <OwnershipNote effect={row.ownershipEffect} />
+      <OwnerSpousePrompts dependent={dependent} />
       <Button
         variant="link"
         icon="close"

@@ -16,17 +16,16 @@ export function isOwnerInHousehold({ ownershipEffect }: DependentRow): boolean {
   return ownershipEffect !== null && ownershipEffect.kind !== 'outsideHousehold';
 }
 
-/** True for an ascendant's row that holds nothing beyond its relation and `ownsHome`. */
-export function isBlankAscendant(dependent: Dependent): boolean {
-  const { relation, birthDate, sameRegisterSince, spouseOwnsHome, exclusion } = dependent;
+/** True for an ascendant's row that holds nothing beyond `relation`, `birthDate` and `ownsHome`. */
+export function hasOnlyHomeTabEntries(dependent: Dependent): boolean {
+  const { relation, sameRegisterSince, spouseOwnsHome, exclusion } = dependent;
   return (
-    isAscendant(relation) &&
-    [birthDate, sameRegisterSince, spouseOwnsHome, exclusion].every((entry) => entry === null)
+    isAscendant(relation) && [sameRegisterSince, spouseOwnsHome, exclusion].every((entry) => entry === null)
   );
 }
 
 /** Keeps the row as a non-owner if it holds other entries, and removes it otherwise. */
 export function clearOwnership(dependent: Dependent, editor: ProfileEditor): void {
-  if (isBlankAscendant(dependent)) editor.removeDependent(dependent.id);
+  if (hasOnlyHomeTabEntries(dependent) && dependent.birthDate === null) editor.removeDependent(dependent.id);
   else editor.updateDependent(dependent.id, { ownsHome: false });
 }
