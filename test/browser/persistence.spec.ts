@@ -33,7 +33,7 @@ test('a reload straight after a keystroke keeps the edit', async ({ page }) => {
   await expect(page.getByTestId('birthDate')).toHaveValue('1990-05-01');
 });
 
-test('every screen works after the network is lost', async ({ page, context }) => {
+test('the calculator and the rules open after the network is lost', async ({ page, context }) => {
   await openApp(page, { households: [{ profile: { birthDate: '1990-05-01' } }] });
   await page.getByTestId('profile-card').waitFor();
   await page.waitForLoadState('networkidle');

@@ -38,6 +38,7 @@ test.each([
   ['5', 'priceUnitUnclear'],
   ['1.6', 'priceUnitUnclear'],
   ['100.000', 'priceUnitUnclear'],
+  ['1000000', 'priceUnitUnclear'],
   ['16000원', 'priceUnitUnclear'],
   ['억', 'priceUnreadable'],
   ['만원', 'priceUnreadable'],

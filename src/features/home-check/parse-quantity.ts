@@ -6,10 +6,10 @@ export type QuantityInput = { value: number | null; error: QuantityError | null 
 const WON_PER_MAN = 10_000;
 const MAN_PER_EOK = 10_000;
 
-/** A bare number below this could be in 억 as well as in 만 원. */
-const MIN_BARE_PRICE_IN_MAN = 100;
+/** A bare number in this range is in 만 원. Below it, 억 is as likely; above it, won is. */
+const BARE_PRICE_RANGE_IN_MAN = { min: 100, max: 999_999 };
 /** A bare number from this up is in won, as official price notices print it. */
-const MIN_BARE_PRICE_IN_WON = 1_000_000;
+const MIN_BARE_PRICE_IN_WON = 10_000_000;
 
 const AREA_PATTERN = /^(\d+(?:\.\d*)?)(?:m2|sqm|제곱미터)?$/;
 /** `1억6천만원`, `1.6억`, `1억6000`, `9500만`. Everything after 억 is in 만 원, as it is spoken. */
@@ -36,11 +36,12 @@ export function parseArea(text: string): QuantityInput {
 
 function parseBarePrice(digits: string, hasWonUnit: boolean): QuantityInput {
   const amount = Number(digits);
-  if (amount >= MIN_BARE_PRICE_IN_WON) return { value: amount, error: null };
-  const isClearlyInMan = !hasWonUnit && !digits.includes('.') && amount >= MIN_BARE_PRICE_IN_MAN;
-  return isClearlyInMan
-    ? { value: amount * WON_PER_MAN, error: null }
-    : { value: null, error: 'priceUnitUnclear' };
+  const { min, max } = BARE_PRICE_RANGE_IN_MAN;
+  const isInWon = hasWonUnit ? amount > max : amount >= MIN_BARE_PRICE_IN_WON;
+  if (isInWon) return { value: amount, error: null };
+  const isInMan = !hasWonUnit && !digits.includes('.') && amount >= min && amount <= max;
+  if (isInMan) return { value: amount * WON_PER_MAN, error: null };
+  return { value: null, error: 'priceUnitUnclear' };
 }
 
 /** Parses a price into won. The field's unit is 만 원. */

@@ -121,7 +121,7 @@ test.each([
   expect(scoreHousehold({ profile }).account.nextPoint).toEqual({ kind });
 });
 
-test('the higher minor cap of 2024-07-01 can decide the next account point', () => {
+test('the next account point anticipates the higher minor cap of 2024-07-01', () => {
   const profile = { birthDate: '2010-01-01', accountOpenDate: '2015-01-01' };
   expect(scoreHousehold({ profile }, '2024-06-30').nextPointDates.account).toBe('2025-01-01');
 });

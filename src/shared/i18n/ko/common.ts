@@ -13,7 +13,7 @@ export const common = {
   menu: '메뉴',
   today: '오늘',
   loading: '불러오는 중',
-  saveFailed: '저장하지 못했어요. 다시 시도해 주세요.',
+  saveFailed: '저장하지 못했어요.',
   loadFailedTitle: '저장한 내용을 불러오지 못했어요',
   loadFailedBody: '기기의 저장 공간을 읽을 수 없어요. 저장한 내용은 지우거나 바꾸지 않았어요.',
   notFoundTitle: '없는 화면이에요',
