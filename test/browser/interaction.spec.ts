@@ -76,3 +76,13 @@ test('the last of 30 rows can be scrolled to', async ({ page }) => {
     await expect(page.getByText('Grandchild', { exact: true })).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 });
+
+for (const [path, expectedUrl] of [
+  ['/manage/deleted', /\/(\?.*)?$/],
+  ['/profile/p1/dependent/deleted', /\/profile\/p1\/home/],
+]) {
+  test(`the sheet at ${path} closes because its subject does not exist`, async ({ page }) => {
+    await openApp(page, { households: [single], path });
+    await expect(page).toHaveURL(expectedUrl);
+  });
+}

@@ -19,7 +19,8 @@ export const homeCheck: Messages['homeCheck'] = {
     `Did the project apply for approval, or a buyer of the right pay in full, on or after ${formatDay(day)}?`,
   recentRightHint: 'Choose Yes if either is true, or if you are not sure.',
   onlyHomeQuestion: "Is it the household's only home, parents' included?",
-  onlyHomeHint: 'Include exempt homes, and those of anyone on the register aged 60 or over.',
+  onlyHomeHint:
+    'Include exempt homes, and those of anyone on the register aged 60 or over. For a sold home, answer as of its sale.',
   areaLabel: 'Exclusive area (㎡)',
   areaHint: '전용면적, not the advertised size. For a share, enter the whole home.',
   priceLabel: 'Official price (in 10,000 won)',

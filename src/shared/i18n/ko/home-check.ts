@@ -17,7 +17,8 @@ export const homeCheck = {
     `사업 승인 신청일이나, 사들인 경우의 매매대금 완납일이 ${formatDay(day)} 이후인가요?`,
   recentRightHint: '그날도 포함해요. 둘 중 하나라도 해당하거나 잘 모르겠다면 ‘예’를 골라 주세요.',
   onlyHomeQuestion: '같은 등본의 부모님 집까지 합쳐서, 세대에 이 집 한 채뿐인가요?',
-  onlyHomeHint: '만 60세 이상인 분의 집과 예외에 해당하는 집도 포함해요.',
+  onlyHomeHint:
+    '만 60세 이상인 분의 집과 예외에 해당하는 집도 포함해요. 처분한 집이라면 처분할 때를 기준으로 답해 주세요.',
   areaLabel: '전용면적(㎡)',
   areaHint: '공급면적이 아니에요. 지분만 있어도 집 전체 면적을 입력해 주세요.',
   priceLabel: '공시가격(만 원)',

@@ -21,7 +21,7 @@ export function Timeline({
   const { homeAnswer } = useMessages();
   const styles = useStyles();
   const { start, candidates } = decision;
-  const stops = [
+  const nodes = [
     ...candidates.map(({ cause, on }, index) => ({
       key: cause,
       day: on,
@@ -43,8 +43,8 @@ export function Timeline({
       aria-label={homeAnswer.describeTimeline(start.on, referenceDate)}
       style={styles.timeline}
     >
-      {stops.map(({ key, day, label, marker }, index) => {
-        const previousDay = stops[index - 1]?.day;
+      {nodes.map(({ key, day, label, marker }, index) => {
+        const previousDay = nodes[index - 1]?.day;
         const isCounted = previousDay !== undefined && previousDay >= start.on && day <= referenceDate;
         return (
           <Fragment key={key}>
@@ -57,7 +57,7 @@ export function Timeline({
                 ]}
               />
             )}
-            <View style={styles.stop}>
+            <View style={styles.node}>
               {marker}
               <View style={styles.label}>
                 <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1}>
@@ -81,7 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   segment: { minWidth: LABEL_WIDTH - MARKER_SIZE, height: 2, backgroundColor: colors.border },
   countedSegment: { height: 10, marginHorizontal: -2, backgroundColor: colors.accent },
-  stop: { zIndex: 1 },
+  node: { zIndex: 1 },
   label: {
     position: 'absolute',
     top: MARKER_SIZE + SPACE.xs,
