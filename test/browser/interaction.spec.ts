@@ -21,6 +21,17 @@ test('the shortcut scrolls the answer into view', async ({ page }) => {
   await expect(page.getByTestId('home-points')).toBeInViewport();
 });
 
+test('hiding the shortcut does not move content scrolled to its end', async ({ page }) => {
+  await openCalculator(page, single);
+  const lastCard = page.getByTestId('next-point');
+  const topBefore = await lastCard.evaluate((element) => {
+    element.scrollIntoView();
+    return element.getBoundingClientRect().top;
+  });
+  await expect(page.getByTestId('jump-to-answer')).toBeHidden();
+  expect((await lastCard.boundingBox()).y).toBe(topBefore);
+});
+
 test('a 0 for lack of a date leads to the field', async ({ page }) => {
   await openCalculator(page, { profile: { ...single.profile, everOwnedHome: true } });
   await page.getByRole('button', { name: 'Enter your last sale date' }).click();

@@ -23,7 +23,7 @@ export { Sheet } from './sheet';
 export { StatusMessage } from './status-message';
 export { Heading, Text } from './text';
 export { TextField } from './text-field';
-export { BAR_MAX_FONT_SCALE, CENTERED_COLUMN, RADIUS, SPACE } from './theme';
+export { BAR_MAX_FONT_SCALE, CENTERED_COLUMN, MIN_TARGET_SIZE, RADIUS, SPACE } from './theme';
 export { createThemedStyles, ThemeProvider, useColors } from './theme-context';
 export { Touchable } from './touchable';
 export { TreeRings } from './tree-rings';

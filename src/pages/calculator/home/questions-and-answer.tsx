@@ -8,6 +8,7 @@ import {
   createThemedStyles,
   HiddenWithKeyboard,
   Icon,
+  MIN_TARGET_SIZE,
   ScrollBody,
   SPACE,
   Text,
@@ -58,6 +59,7 @@ export function QuestionsAndAnswer({
           {questions}
         </Column>
         {answer}
+        {isAnswerVisible && <View style={styles.shortcutSpacer} />}
       </ScrollBody>
       {!isAnswerVisible && (
         <HiddenWithKeyboard>
@@ -75,6 +77,8 @@ export function QuestionsAndAnswer({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
+  // Offsets the viewport's growth when the shortcut hides, which would shift content scrolled to its end.
+  shortcutSpacer: { height: MIN_TARGET_SIZE },
   shortcut: {
     flexDirection: 'row',
     alignItems: 'center',
