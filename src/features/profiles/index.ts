@@ -1,3 +1,4 @@
+export { type Calculation, getCalculation } from './calculation';
 export { MAX_DEPENDENT_COUNT, MAX_NAME_LENGTH, MAX_PROFILE_COUNT } from './limits';
 export { loadProfiles } from './load-profiles';
 export type { NameError } from './names';

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { scoreProfile } from '@/features/score';
 import { getLocalDay } from '@/shared/calendar';
 import type { ProfileRecord } from '@/shared/profile';
 import type { Clock } from '@/shared/services';
 import type { WriteQueue } from '@/shared/write-queue';
 
+import { getCalculation } from './calculation';
 import type { LoadedProfiles } from './load-profiles';
 import { getRecordKey, INDEX_KEY, serializeRecord } from './stored-format';
 
@@ -24,10 +24,10 @@ export function findRecord({ records }: LoadedProfiles, profileId: string): Prof
 export function createProfilesStore(loaded: LoadedProfiles, queue: WriteQueue, clock: Clock): ProfilesStore {
   const state = createStore(() => loaded);
 
-  function scheduleRecordWrite({ profile, dependents }: ProfileRecord): void {
+  function scheduleRecordWrite(record: ProfileRecord): void {
+    const { profile, dependents } = record;
     queue.scheduleWrite(getRecordKey(profile.id), () => {
-      const referenceDate = profile.referenceDate ?? getLocalDay(clock.getCurrentTime());
-      const cachedTotal = scoreProfile(profile, dependents, referenceDate).total;
+      const cachedTotal = getCalculation(record, getLocalDay(clock.getCurrentTime())).score.total;
       return serializeRecord({ profile: { ...profile, cachedTotal }, dependents });
     });
   }

@@ -2,11 +2,15 @@ import { router } from 'expo-router';
 import { createContext, type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { findRecord, type ProfileEditor, useProfileManager } from '@/features/profiles';
+import {
+  type Calculation,
+  findRecord,
+  getCalculation,
+  type ProfileEditor,
+  useProfileManager,
+} from '@/features/profiles';
 import { useToday } from '@/features/today';
 import { useRequiredContext } from '@/shared/context';
-
-import { type Calculation, getCalculation } from './calculation';
 
 type CalculatorRoute =
   | 'home'

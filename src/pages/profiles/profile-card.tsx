@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { scoreProfile } from '@/features/score';
+import { getCalculation } from '@/features/profiles';
 import { ReferenceDateBadge, TotalPoints } from '@/features/score-summary';
 import { useToday } from '@/features/today';
 import { useMessages } from '@/shared/i18n';
@@ -12,8 +12,7 @@ import { Card, IconButton, Row, SPACE, Text, Touchable } from '@/shared/ui';
 export function ProfileCard({ record }: { record: ProfileRecord }): ReactNode {
   const { profiles } = useMessages();
   const today = useToday();
-  const { profile, dependents } = record;
-  const referenceDate = profile.referenceDate ?? today;
+  const { profile, score, referenceDate } = getCalculation(record, today);
   const openActions = (): void => router.navigate(`/manage/${profile.id}`);
   return (
     <View>
@@ -30,7 +29,7 @@ export function ProfileCard({ record }: { record: ProfileRecord }): ReactNode {
             </Text>
           </View>
           <Row isSpread canWrap>
-            <TotalPoints score={scoreProfile(profile, dependents, referenceDate)} testID="profile-total" />
+            <TotalPoints score={score} testID="profile-total" />
             <ReferenceDateBadge referenceDate={referenceDate} today={today} />
           </Row>
         </Card>

@@ -12,7 +12,7 @@ export type Calculation = ProfileRecord & {
 /** Records are immutable, so an entry stays valid until `today` changes. */
 const cache = new WeakMap<ProfileRecord, { today: Day; calculation: Calculation }>();
 
-/** Scores `record` once, however many components read the result. */
+/** Scores `record` once, however many callers read the result. */
 export function getCalculation(record: ProfileRecord, today: Day): Calculation {
   const cached = cache.get(record);
   if (cached?.today === today) return cached.calculation;
