@@ -25,13 +25,12 @@ export type SettingsState = { settings: Settings; updateSettings(changes: Partia
 export type SettingsStore = StoreApi<SettingsState>;
 
 export async function loadSettings(storage: Storage): Promise<Settings> {
-  const keys = await storage.keys();
-  if (!keys.includes(SETTINGS_KEY)) return { disclaimerAccepted: false, rulesVersion: RULES_VERSION };
   try {
     return v.parse(storedSettingsSchema, await storage.get(SETTINGS_KEY));
   } catch {
-    // The key is first written when the notice is accepted, so an unreadable value is not a fresh install.
-    return { disclaimerAccepted: true, rulesVersion: RULES_VERSION };
+    // The key is first written when the notice is accepted, so only its absence means a fresh install.
+    const keys = await storage.keys();
+    return { disclaimerAccepted: keys.includes(SETTINGS_KEY), rulesVersion: RULES_VERSION };
   }
 }
 
