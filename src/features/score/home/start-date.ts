@@ -22,8 +22,6 @@ export type StartCandidate = Start & { outcome: Outcome };
 
 export type StartDecision = {
   start: Start;
-  /** The start that would apply without any sale: the 30th birthday or an earlier marriage. */
-  baseStart: Start;
   /** Every date that was considered, in chronological order. */
   candidates: StartCandidate[];
 };
@@ -94,5 +92,5 @@ export function decideStart(household: Household, birthDate: Day): StartDecision
   const candidates = [ageStart, ...marriages, ...sales]
     .map((candidate) => ({ ...candidate, outcome: getOutcome(candidate) }))
     .sort((left, right) => compareDays(left.on, right.on));
-  return { start, baseStart, candidates };
+  return { start, candidates };
 }

@@ -21,11 +21,7 @@ function HomeDetails({ home }: { home: HomeScore }): ReactNode {
       return (
         <>
           <Fact testID="home-start" label={homeAnswer.startDate} value={formats.formatDay(home.start.on)} />
-          <Fact
-            testID="home-period"
-            label={homeAnswer.countedPeriod}
-            value={formats.formatMonths(home.months)}
-          />
+          <Fact label={homeAnswer.countedPeriod} value={formats.formatMonths(home.months)} />
           <OfficialBand text={calculator.formatOfficialPeriodBand(home.band)} />
         </>
       );
